@@ -1,3 +1,8 @@
 module.exports = {
   preset: '@react-native/jest-preset',
+  testMatch: ['**/*.test.ts?(x)'],
+  setupFiles: ['./test/unit/librarySetups.js'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify|@sayem314|lucide-react-native|react-redux|@reduxjs|immer|standard-navigation)/)',
+  ],
 };
