@@ -1,9 +1,8 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { App } from './App';
+import { name } from './app.json';
+import { nativeServices } from './src/services/native/nativeServices';
 
-AppRegistry.registerComponent(appName, () => App);
+const Root = () => <App services={nativeServices} />;
+
+AppRegistry.registerComponent(name, () => Root);

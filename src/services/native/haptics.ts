@@ -1,0 +1,6 @@
+import { trigger } from 'react-native-haptic-feedback';
+import type { Haptics } from '../Haptics';
+
+export const haptics: Haptics = {
+  gentleTap: () => trigger('impactLight'),
+};

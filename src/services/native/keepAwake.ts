@@ -1,0 +1,22 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import type { KeepAwake } from '../KeepAwake';
+
+/** The library has one switch, which overlapping holds have to share. */
+const holds = new Set<symbol>();
+
+export const keepAwake: KeepAwake = {
+  hold() {
+    const hold = Symbol();
+    holds.add(hold);
+    activateKeepAwake();
+    return () => {
+      holds.delete(hold);
+      if (holds.size === 0) {
+        deactivateKeepAwake();
+      }
+    };
+  },
+};
