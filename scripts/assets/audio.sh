@@ -34,3 +34,10 @@ publish() {
     -ac 1 -ar "$RATE" -c:a aac -b:a 56k -map_metadata -1 -bitexact -movflags +faststart \
     "$ASSETS/sounds/$2.m4a"
 }
+
+# tidy <in> <out.wav> <fade-out seconds> [sox effects...]: removes rumble and silent ends.
+# The threshold is low enough to keep the breath of an "f" or a "th".
+tidy() {
+  sox "$1" -b 24 "$2" remix - gain -6 highpass 70 rate "$RATE" norm -6 \
+    silence 1 0.002 -58d reverse silence 1 0.002 -58d fade h "$3" reverse fade h 0.008 "${@:4}"
+}

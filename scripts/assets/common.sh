@@ -1,13 +1,13 @@
-# Sourced by the asset scripts: moves into a scratch folder that is removed on exit.
+# Sourced by the asset scripts: moves into a temporary folder that is removed on exit.
 set -euo pipefail
 export LC_ALL=C
 
 SCRIPTS=$(cd "$(dirname "${BASH_SOURCE[0]}")" && pwd)
 ASSETS=$SCRIPTS/../../src/assets
-SCRATCH=$(mktemp -d)
-trap 'rm -rf "$SCRATCH"' EXIT
+WORKDIR=$(mktemp -d)
+trap 'rm -rf "$WORKDIR"' EXIT
 mkdir -p "$ASSETS"/{fonts,licences,sounds}
-cd "$SCRATCH"
+cd "$WORKDIR"
 
 # unpack_npm <name@version> <folder>
 unpack_npm() {

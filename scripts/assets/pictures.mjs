@@ -1,4 +1,4 @@
-// Run by pictures.sh, in its scratch folder: node pictures.mjs <icons.json> <out.json>
+// Run by pictures.sh, in its temporary folder: node pictures.mjs <icons.json> <out.json>
 import { execFileSync } from 'node:child_process';
 import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
