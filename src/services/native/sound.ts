@@ -1,5 +1,9 @@
+import { Platform } from 'react-native';
 import Sound from 'react-native-sound';
 import type { SoundPlayer, SoundService } from '../SoundService';
+
+/** iOS bundles the folder as it is. Android's `res/raw` is flat. */
+const FOLDER = Platform.OS === 'ios' ? 'sounds/' : '';
 
 const FOREVER = -1;
 
@@ -23,7 +27,8 @@ export const sound: SoundService = {
     new Promise((resolve, reject) => {
       // Set on every load, because a mounted video rewrites it on iOS.
       Sound.setCategory('Playback', MIX_WITH_OTHERS);
-      const clip: Sound = new Sound(`${name}.m4a`, Sound.MAIN_BUNDLE, error => {
+      const file = `${FOLDER}${name}.m4a`;
+      const clip: Sound = new Sound(file, Sound.MAIN_BUNDLE, error => {
         if (error) {
           reject(new Error(`The sound ${name} did not load`));
         } else {

@@ -1,0 +1,3 @@
+<resources>
+    <color name="icon_background">#514A9D</color>
+</resources>
