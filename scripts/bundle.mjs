@@ -44,8 +44,8 @@ function build(platform) {
     '-w',
     '-emit-binary',
     '-O',
-    // Gradle moves the debug tables out into a source map. Xcode does not.
-    ...(platform === 'android' ? ['-output-source-map'] : []),
+    // Moves the debug tables out. Xcode does so because SOURCEMAP_FILE is set.
+    '-output-source-map',
     `-out=${bytecode}`,
     script,
   ]);
