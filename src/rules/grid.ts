@@ -1,0 +1,26 @@
+import type { Size } from '../types/geometry';
+import { range } from '../utils/lists';
+
+const share = (length: number, parts: number, gap: number) =>
+  Math.floor((length - gap * (parts - 1)) / parts);
+
+/** The largest square cells, up to `most`, that fit `count` in the area. */
+export function fitGrid(count: number, area: Size, gap: number, most: number) {
+  const { columns, cell } = range(Math.max(1, count))
+    .map(index => ({
+      columns: index + 1,
+      cell: Math.min(
+        share(area.width, index + 1, gap),
+        share(area.height, Math.ceil(count / (index + 1)), gap),
+      ),
+    }))
+    .reduce((best, next) => (next.cell > best.cell ? next : best));
+  return { columns, cell: Math.min(cell, most) };
+}
+
+/** How many cells of at least `least` fit in the area. */
+export function gridCapacity(area: Size, gap: number, least: number) {
+  const along = (length: number) =>
+    Math.max(1, Math.floor((length + gap) / (least + gap)));
+  return along(area.width) * along(area.height);
+}
