@@ -1,0 +1,55 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import {
+  useLayoutEffect,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import { HUES } from '../../constants/palette';
+import type { MiniAppProps } from '../../types/miniApp';
+import { useTouchGuard } from '../Touch/touchGuard';
+import { ToyIconButton } from '../ToyButton/ToyIconButton';
+
+export interface RoundProps extends MiniAppProps {
+  /** How many rounds came before this one. */
+  round: number;
+  /** The button that asks for another. Show it once the round is finished. */
+  again: ReactNode;
+}
+
+/** Makes a mini-app of a round. The next round comes only when the child asks for it. */
+export const inRounds = (Round: ComponentType<RoundProps>) =>
+  function Rounds(props: MiniAppProps) {
+    const [round, setRound] = useState(0);
+    const { width, height } = props.stage;
+    return (
+      <Round
+        key={`${round} ${width} ${height}`}
+        {...props}
+        round={round}
+        again={<AgainButton onPress={() => setRound(round + 1)} />}
+      />
+    );
+  };
+
+function AgainButton({ onPress }: { onPress(): void }) {
+  const guard = useTouchGuard();
+  // The taps that finished the round must not also skip past it.
+  useLayoutEffect(() => guard.settle(), [guard]);
+  return (
+    <ToyIconButton
+      testID="again"
+      label="Play another"
+      icon={RotateCw}
+      hue="green"
+      changesScreen
+      style={styles.again}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  again: { borderWidth: 5, borderColor: HUES.green.full },
+});
