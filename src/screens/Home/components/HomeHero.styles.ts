@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import type { Palette } from '../../../constants/palette';
+import { CENTRED, disc } from '../../../utils/shapes';
+
+export const heroSheet = (palette: Palette) =>
+  StyleSheet.create({
+    spread: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: 8,
+    },
+    gear: { ...disc(56, palette.heroVeil), ...CENTRED },
+    mascotRow: {
+      flexDirection: 'row',
+      ...CENTRED,
+      gap: 20,
+      marginTop: -8,
+      paddingHorizontal: 8,
+    },
+    figures: {
+      flexWrap: 'wrap',
+      paddingHorizontal: 16,
+      paddingVertical: 12,
+      borderRadius: 16,
+      backgroundColor: palette.heroVeil,
+    },
+    plan: {
+      paddingHorizontal: 10,
+      paddingVertical: 4,
+      borderRadius: 20,
+      backgroundColor: palette.tints.amber.fill,
+    },
+  });
