@@ -1,0 +1,52 @@
+import type { VideoStills } from '../../../src/services/VideoStills';
+import { jpegTempFile } from './tempFiles';
+import { hasPicture, unload } from './videoElement';
+
+const FRAME_EDGE = 1280;
+
+const next = (video: HTMLVideoElement, event: 'loadeddata' | 'seeked') =>
+  new Promise((resolve, reject) => {
+    video.addEventListener(event, resolve, { once: true });
+    video.onerror = () => reject(video.error);
+  });
+
+function seek(video: HTMLVideoElement, seconds: number) {
+  video.currentTime = seconds;
+  return next(video, 'seeked');
+}
+
+async function inspect<T>(
+  uri: string,
+  look: (video: HTMLVideoElement) => Promise<T>,
+) {
+  const video = Object.assign(document.createElement('video'), {
+    muted: true,
+    preload: 'auto',
+    src: uri,
+  });
+  try {
+    await next(video, 'loadeddata');
+    if (!hasPicture(video)) {
+      throw new Error('This browser cannot decode the picture');
+    }
+    return await look(video);
+  } finally {
+    unload(video);
+  }
+}
+
+export const webStills: VideoStills = {
+  frameAt: (uri, seconds) =>
+    inspect(uri, async video => {
+      await seek(video, seconds);
+      return jpegTempFile(video, FRAME_EDGE);
+    }),
+  probeDuration: uri =>
+    inspect(uri, async video => {
+      // A recorder's WebM learns its length only from a seek past its end.
+      if (!Number.isFinite(video.duration)) {
+        await seek(video, Number.MAX_SAFE_INTEGER);
+      }
+      return video.duration;
+    }),
+};
