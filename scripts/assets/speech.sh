@@ -3,7 +3,7 @@
 # Needs festival with the festvox-us-slt-hts voice, sox and ffmpeg.
 source "$(dirname "$0")/audio.sh"
 
-TEACHING_PACE=0.82
+TEACHING_PACE=0.78
 # Without its hyphen, "yo-yo" is read as "yoy-oh".
 OBJECTS=(
   Apple Ball Cat Dog Egg Fish Grapes House 'Ice cream' Juice Kite Leaf Moon
@@ -11,13 +11,11 @@ OBJECTS=(
 )
 
 # say <out.wav> <text> <pace> [sox effects...]
-# A lone "A" is read as the article, so the letter gets a word of its own: "aletter".
 say() {
-  text2wave -o spoken.wav \
-    -eval '(voice_cmu_us_slt_arctic_hts)' \
-    -eval "(lex.add.entry '(\"aletter\" nil (((ey) 1))))" \
-    -eval "(set! hts_engine_params (cons '(\"-r\" $3) hts_engine_params))" <<<"$2"
-  tidy spoken.wav "$1" 0.02 "${@:4}"
+  local start
+  start=$(festival --batch "$SCRIPTS/voice.scm" "(speak \"$2\" $3 \"spoken.wav\")")
+  sox spoken.wav text.wav trim "$start"
+  tidy text.wav "$1" 0.01 "${@:4}"
 }
 
 # word <name> <word>
@@ -59,6 +57,6 @@ done
 
 # Resampling shifts the pitch without a warble, but it changes the speed too; each pace allows for that.
 chat bear 1.1 -480 'Hello, this is Bear.' 'I had honey on my toast.' 'What did you eat today?'
-chat rabbit 0.78 340 "Hi there, it's Rabbit." 'I went hopping in the garden, and I found a carrot.' 'Do you like to hop?'
-chat fox 0.86 100 'Hello, Fox here.' 'I saw a yellow butterfly on my walk.' 'What did you see today?'
+chat rabbit 0.82 220 "Hi there, it's Rabbit." 'I went hopping in the garden, and I found a carrot.' 'Do you like to hop?'
+chat fox 0.96 0 'Good day, this is Fox.' 'I saw a yellow butterfly on my walk.' 'What did you see today?'
 chat panda 0.9 -220 "Hello, friend. It's Panda." 'I had a nap under a tree.' 'How are you?'
