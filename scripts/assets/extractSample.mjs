@@ -24,10 +24,16 @@ function fromSoundFont(bytes, name) {
     throw new Error(`The SoundFont has no sample named "${name}"`);
   }
   const header = bytes.subarray(at, at + SAMPLE_HEADER_BYTES);
-  const [start, end, rate] = [20, 24, 36].map(field => header.readUInt32LE(field));
-  return execFileSync('sox', `-V1 -t s16 -L -c 1 -r ${rate} - -t wav -`.split(' '), {
-    input: samples.subarray(start * 2, end * 2),
-  });
+  const [start, end, rate] = [20, 24, 36].map(field =>
+    header.readUInt32LE(field),
+  );
+  return execFileSync(
+    'sox',
+    `-V1 -t s16 -L -c 1 -r ${rate} - -t wav -`.split(' '),
+    {
+      input: samples.subarray(start * 2, end * 2),
+    },
+  );
 }
 
 const [file, key] = process.argv.slice(2);
