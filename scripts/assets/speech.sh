@@ -21,6 +21,12 @@ say() {
 # word <name> <word>
 word() {
   say word.wav "$2." "$TEACHING_PACE" pad 0 0.05
+  # The voice swallows the "t" of "eight", leaving the letter A, so it borrows one from "tea".
+  if [[ $2 == eight ]]; then
+    say t.wav tea. "$TEACHING_PACE" trim 0 0.09 fade h 0 0.09 0.05 gain -4 pad 0 0.05
+    sox word.wav t.wav released.wav
+    mv released.wav word.wav
+  fi
   publish word.wav "$1"
 }
 
