@@ -3,6 +3,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { codegenConfig, dependencies, version } from '../../package.json';
 import { SOUND_NAMES } from '../../src/constants/sounds';
+import { FONT } from '../../src/constants/typography';
 import { startPhone } from './fakes/phone';
 import { PLATFORMS } from './fakes/platform';
 
@@ -121,6 +122,15 @@ describe('linking', () => {
     const { services, speaker } = startPhone(os);
     await Promise.all(SOUND_NAMES.map(services.sound.load));
     expect(speaker.players().map(player => player.name)).toEqual(SOUND_NAMES);
+  });
+
+  it('gives both platforms a file for every named font', () => {
+    const files = readdirSync('src/assets/fonts').filter(file =>
+      file.endsWith('.ttf'),
+    );
+    const named = Object.values(FONT).map(font => `${font}.ttf`);
+    expect(files).toEqual(expect.arrayContaining(named));
+    expect(every(/<string>fonts\/(.*)</g, infoPlist)).toEqual(files);
   });
 
   it("keeps sounds from Android's resource shrinker", () => {
