@@ -4,7 +4,7 @@
 source "$(dirname "$0")/common.sh"
 
 unpack_npm @expo-google-fonts/fredoka@0.4.1 fredoka
-for weight in 400Regular 500Medium 600SemiBold 700Bold; do
+for weight in 400Regular 500Medium 600SemiBold; do
   cp "fredoka/$weight/Fredoka_$weight.ttf" "$ASSETS/fonts/Fredoka-${weight:3}.ttf"
 done
 cp fredoka/LICENSE_FONT "$ASSETS/licences/fredoka.txt"

@@ -53,7 +53,6 @@ done
 
 phrase chime 1.4 g4:0:0.9 c5:0.24:1.15
 phrase hang_up 0.8 g4:0:0.4 d4:0.18:0.6
-phrase yawn 2.3 a4:0:0.8 g4:0.3:0.8 e4:0.62:0.8 d4:0.96:0.8 c4:1.34:0.95
 # 2.048 s is a whole number of AAC frames, and it ends in silence, so the loop has no seam.
 phrase ring 2.048 e5:0:0.4 g5:0.13:0.4 e5:0.26:0.45 e5:0.64:0.4 g5:0.77:0.4 e5:0.9:0.7
 

@@ -16,7 +16,6 @@ export const SOUND_NAMES = [
   'swish',
   'ring',
   'hang_up',
-  'yawn',
   'letter_a',
   'letter_b',
   'letter_c',
