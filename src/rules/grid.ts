@@ -1,3 +1,4 @@
+import { TOY_SIZE } from '../constants/sizes';
 import type { Size } from '../types/geometry';
 import { range } from '../utils/lists';
 
@@ -6,6 +7,10 @@ const share = (length: number, parts: number, gap: number) =>
 
 /** The largest square cells, up to `most`, that fit `count` in the area. */
 export function fitGrid(count: number, area: Size, gap: number, most: number) {
+  // Among big cells, full rows are worth a little size.
+  const worth = (grid: { columns: number; cell: number }) =>
+    grid.cell *
+    (grid.cell >= TOY_SIZE.main && count % grid.columns === 0 ? 1.25 : 1);
   const { columns, cell } = range(Math.max(1, count))
     .map(index => ({
       columns: index + 1,
@@ -14,7 +19,7 @@ export function fitGrid(count: number, area: Size, gap: number, most: number) {
         share(area.height, Math.ceil(count / (index + 1)), gap),
       ),
     }))
-    .reduce((best, next) => (next.cell > best.cell ? next : best));
+    .reduce((best, next) => (worth(next) > worth(best) ? next : best));
   return { columns, cell: Math.min(cell, most) };
 }
 

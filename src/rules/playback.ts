@@ -88,6 +88,13 @@ const ended = (state: Playback): Playback => ({
   wish: false,
 });
 
+/** A handle that was left at the very end is an ending like any other. */
+function restingAtHandle(state: Playback) {
+  const { phase, scrubbing, positionSec, durationSec } = state;
+  const atEnd = positionSec > Math.max(0, durationSec - AT_END_SEC);
+  return phase === 'paused' && !scrubbing && atEnd ? ended(state) : state;
+}
+
 /** The surface reached the end by itself, so it needs no seek to get there. */
 const playedOut = (state: Playback): Playback => ({
   ...ended(state),
@@ -123,13 +130,10 @@ function apply(state: Playback, event: PlaybackEvent): Playback {
         scrubbing: true,
         positionSec: clamp(event.fraction, 0, 1) * durationSec,
       };
-    case 'release': {
-      const released = { ...state, scrubbing: false };
-      const atEnd = durationSec - state.positionSec < AT_END_SEC;
-      return scrubbing && atEnd && phase === 'paused'
-        ? ended(released)
-        : released;
-    }
+    case 'release':
+      return scrubbing
+        ? restingAtHandle({ ...state, scrubbing: false })
+        : state;
     case 'interrupted':
       return halted(state, false);
     case 'loaded': {
@@ -138,12 +142,12 @@ function apply(state: Playback, event: PlaybackEvent): Playback {
       }
       const known = Number.isFinite(event.durationSec) && event.durationSec > 0;
       const length = known ? event.durationSec : durationSec;
-      return {
+      return restingAtHandle({
         ...state,
         phase: 'paused',
         durationSec: length,
         positionSec: playedFraction(state) * length,
-      };
+      });
     }
     case 'progress':
       return phase === 'playing'

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import type { Palette } from '../../constants/palette';
-import { usePalette, useSheet } from '../../hooks/usePalette';
+import { useSheet } from '../../hooks/usePalette';
 import { AppText } from '../AppText/AppText';
 import { PillButton, type PillLook } from '../Buttons/PillButton';
 
@@ -32,10 +32,16 @@ export function Dialog({
       aria-label={title}
       animationIn="fadeIn"
       animationInTiming={120}
-      backdropColor={usePalette().scrim}
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={styles.scrim}
+          onPress={onCancel}
+        />
+      }
       backdropOpacity={0.5}
       backdropTransitionInTiming={120}
-      onBackdropPress={onCancel}
       onBackButtonPress={onCancel}
       style={styles.frame}
     >
@@ -65,6 +71,7 @@ export function Dialog({
 
 const dialogSheet = (palette: Palette) =>
   StyleSheet.create({
+    scrim: { flex: 1, backgroundColor: palette.scrim },
     frame: { marginHorizontal: 20, marginVertical: 60, alignItems: 'center' },
     panel: {
       flexGrow: 0,

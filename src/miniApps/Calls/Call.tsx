@@ -59,7 +59,7 @@ export function Call({ caller: { name, hue }, stage, live, onHangUp }: Props) {
             { transform: [{ scale: through(ring, [1, 1.1]) }] },
           ]}
         />
-        <View style={!answered && styles.farAway}>
+        <View>
           <Picture name={name} size={32 * unit} />
           {answered && (
             <Animated.View testID="mouth" style={[styles.over, mouth]} />
@@ -69,17 +69,18 @@ export function Call({ caller: { name, hue }, stage, live, onHangUp }: Props) {
           <Animated.View
             style={[
               styles.over,
-              disc(halo * 0.4, HUES.green.full),
+              disc(halo * 0.3, HUES.green.full),
               CENTRED,
               {
                 transform: [
+                  { translateX: halo * 0.34 },
                   { translateY: halo * 0.34 },
                   { rotate: through(ring, ['-14deg', '14deg']) },
                 ],
               },
             ]}
           >
-            <Phone size={halo * 0.2} color={TOY.paper} fill={TOY.paper} />
+            <Phone size={halo * 0.15} color={TOY.paper} fill={TOY.paper} />
           </Animated.View>
         )}
       </View>
@@ -100,7 +101,6 @@ export function Call({ caller: { name, hue }, stage, live, onHangUp }: Props) {
 
 const styles = StyleSheet.create({
   over: { position: 'absolute' },
-  farAway: { opacity: 0.55 },
   hangUp: { ...disc(TOY_SIZE.main, HUES.red.full), width: 2 * TOY_SIZE.main },
   receiverDown: { transform: [{ rotate: '135deg' }] },
 });

@@ -1,6 +1,6 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import Heart from 'lucide-react-native/icons/heart';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
+import BrushCleaning from 'lucide-react-native/icons/brush-cleaning';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { lessRows } from '../../components/ChildShell/Stage';
@@ -108,7 +108,7 @@ export function Doodle({ stage }: MiniAppProps) {
         <ToyIconButton
           testID="doodle-clear"
           label="Clear the paper"
-          icon={StickyNote}
+          icon={BrushCleaning}
           hue="blue"
           size={TOOL}
           onPress={clear}

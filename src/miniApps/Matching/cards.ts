@@ -37,19 +37,23 @@ export function deal(round: number, random: Random): Table {
   };
 }
 
-/** A third card turns the last two back at once, so a quick child never waits. */
+/**
+ * A card pairs with its twin whenever that is face up. Otherwise a third card
+ * turns the last two back at once, so a quick child never waits.
+ */
 export function turnCard(table: Table, index: number): Table {
-  const face = table.cards[index];
-  if (!face || table.paired.includes(face) || table.turned.includes(index)) {
+  const { cards, turned, paired } = table;
+  const face = cards[index];
+  if (!face || paired.includes(face) || turned.includes(index)) {
     return table;
   }
-  const [first, second] = table.turned;
-  if (first === undefined || second !== undefined) {
-    return { ...table, turned: [index] };
-  }
-  return table.cards[first] === face
-    ? { ...table, turned: [], paired: [...table.paired, face] }
-    : { ...table, turned: [first, index] };
+  return turned.some(other => cards[other] === face)
+    ? { cards, turned: [], paired: [...paired, face] }
+    : {
+        cards,
+        paired,
+        turned: turned.length === 1 ? [...turned, index] : [index],
+      };
 }
 
 export const allPaired = (table: Table) =>

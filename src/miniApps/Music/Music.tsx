@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Music2 from 'lucide-react-native/icons/music-2';
 import { gapIn } from '../../components/Grid/ToyGrid';
 import { ToyButton } from '../../components/ToyButton/ToyButton';
-import { HUE_NAMES, HUES, TOY } from '../../constants/palette';
+import { HUE_NAMES, HUES } from '../../constants/palette';
 import { useServices } from '../../hooks/useServices';
 import { useSounds } from '../../hooks/useSounds';
 import type { MiniAppProps } from '../../types/miniApp';
@@ -23,15 +23,19 @@ export function Music({ stage }: MiniAppProps) {
   return (
     <View style={[styles.pads, { gap }]}>
       {NOTES.map((note, index) => {
-        const { full, pastel } = HUES[cycle(HUE_NAMES, index)];
+        const { full, pastel, ink } = HUES[cycle(HUE_NAMES, index)];
         return (
           <ToyButton
             key={note}
             testID={`pad-${index}`}
             label={`Note ${index + 1} of ${NOTES.length}`}
             instant
-            style={[styles.pad, pad, { backgroundColor: full }]}
-            heldStyle={{ backgroundColor: pastel }}
+            style={[
+              styles.pad,
+              pad,
+              { backgroundColor: pastel, borderColor: full },
+            ]}
+            heldStyle={{ backgroundColor: full }}
             onPress={() => {
               sounds.play(note);
               haptics.gentleTap();
@@ -39,7 +43,7 @@ export function Music({ stage }: MiniAppProps) {
           >
             <Music2
               size={pad.height * (0.5 - index * 0.035)}
-              color={TOY.paper}
+              color={ink}
               strokeWidth={2.6}
             />
           </ToyButton>
@@ -51,5 +55,5 @@ export function Music({ stage }: MiniAppProps) {
 
 const styles = StyleSheet.create({
   pads: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap' },
-  pad: { borderRadius: 28 },
+  pad: { borderRadius: 28, borderWidth: 5, borderBottomWidth: 12 },
 });

@@ -74,7 +74,7 @@ export function Photos({ stage }: MiniAppProps) {
           <MediaThumb item={item} size={cell} />
           {item.type === 'video' && (
             <View style={styles.playMark}>
-              <Play size={24} color={HUES.green.ink} fill={HUES.green.ink} />
+              <Play size={20} color={HUES.green.ink} fill={HUES.green.ink} />
             </View>
           )}
         </ToyButton>
@@ -86,7 +86,9 @@ export function Photos({ stage }: MiniAppProps) {
 const styles = StyleSheet.create({
   playMark: {
     position: 'absolute',
-    ...disc(48, HUES.green.pastel),
+    left: 8,
+    bottom: 8,
+    ...disc(40, HUES.green.pastel),
     ...CENTRED,
   },
 });

@@ -46,7 +46,7 @@ export function HomeHero({ onSettings }: { onSettings(): void }) {
           tone="onHeroMuted"
           maxFontSizeMultiplier={1.3}
         >
-          A little play, then off to sleep.
+          {'A little play,\nthen off to sleep.'}
         </AppText>
       </View>
       <View style={[styles.spread, styles.figures]}>

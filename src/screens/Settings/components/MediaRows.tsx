@@ -67,7 +67,11 @@ export function MediaRows({ onFamilyMedia }: { onFamilyMedia(): void }) {
           icon={Trash}
           tint="red"
           label="Delete child photos"
-          detail={`${childPhotos}, drawings included`}
+          detail={
+            childItems.length > 0
+              ? `${childPhotos}, drawings included`
+              : 'None yet'
+          }
           onPress={childItems.length > 0 ? () => setDeleting(true) : undefined}
         />
       </RowGroup>
