@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TOY } from '../../constants/palette';
+import type { SoundName } from '../../constants/sounds';
 import { useLatestState } from '../../hooks/useLatestState';
 import { useSounds } from '../../hooks/useSounds';
 import {
@@ -13,18 +14,28 @@ import {
   type Board,
 } from '../../rules/board';
 import type { Point, Size } from '../../types/geometry';
+import { cycle } from '../../utils/lists';
 import { CENTRED } from '../../utils/shapes';
+import { Drawing } from '../Picture/Picture';
 import { spokenButton } from '../Touch/spokenButton';
 import { TouchArea } from '../Touch/TouchArea';
 
+export interface Cutout {
+  label: string;
+  viewBox: string;
+  markup: string;
+  homeMarkup: string;
+  /** Spoken as it settles. */
+  word?: SoundName;
+}
+
 interface Props {
   area: Size;
+  /** Row by row, as they lie when the board is whole. */
+  cutouts: Cutout[];
   columns: number;
-  rows: number;
-  labelOf(id: number): string;
-  drawPiece(id: number, size: Size, placed: boolean): ReactNode;
-  drawHome(id: number, size: Size): ReactNode;
-  onPlaced?(id: number): void;
+  looseStyle?: StyleProp<ViewStyle>;
+  homeStyle?: StyleProp<ViewStyle>;
   /** Shown in the empty tray. */
   whenWhole: ReactNode;
 }
@@ -36,21 +47,25 @@ const movedTo = ({ x, y }: Point) => ({
 /** Pieces to drag to their homes, with as many fingers as there are pieces. */
 export function DragBoard({
   area,
+  cutouts,
   columns,
-  rows,
-  labelOf,
-  drawPiece,
-  drawHome,
-  onPlaced,
+  looseStyle,
+  homeStyle,
   whenWhole,
 }: Props) {
   const sounds = useSounds(['snap', 'chime']);
   const [board, update] = useLatestState(() =>
-    layBoard(area, columns, rows, Math.random),
+    layBoard(area, columns, cutouts.length / columns, Math.random),
   );
   const { frame, pieceSize, pieces } = board;
   // Drawn in a fixed order and stacked by zIndex, so that no view moves in the tree under a finger.
-  const inIdOrder = [...pieces].sort((a, b) => a.id - b.id);
+  const inIdOrder = pieces
+    .map((piece, level) => ({
+      ...piece,
+      ...cycle(cutouts, piece.id),
+      zIndex: piece.placed ? 0 : level + 1,
+    }))
+    .sort((a, b) => a.id - b.id);
 
   function settle(change: (now: Board) => Board) {
     const { before, after } = update(change);
@@ -59,7 +74,10 @@ export function DragBoard({
     );
     if (placed) {
       sounds.play(piecesLeft(after) > 0 ? 'snap' : 'chime');
-      onPlaced?.(placed.id);
+      const { word } = cycle(cutouts, placed.id);
+      if (word) {
+        sounds.say(word);
+      }
     }
   }
 
@@ -79,32 +97,29 @@ export function DragBoard({
             movedTo(frame),
           ]}
         />
-        {inIdOrder.map(({ id, home }) => (
+        {inIdOrder.map(({ id, home, homeMarkup, viewBox }) => (
           <View
             key={id}
             testID={`home-${id}`}
-            style={[styles.loose, pieceSize, movedTo(home)]}
+            style={[styles.loose, movedTo(home), homeStyle]}
           >
-            {drawHome(id, pieceSize)}
+            <Drawing markup={homeMarkup} viewBox={viewBox} {...pieceSize} />
           </View>
         ))}
-        {inIdOrder.map(piece => {
-          const zIndex = piece.placed ? 0 : pieces.indexOf(piece) + 1;
-          return (
+        {inIdOrder.map(
+          ({ id, at, grip, placed, zIndex, label, markup, viewBox }) => (
             <View
-              key={piece.id}
-              testID={`piece-${piece.id}`}
-              {...spokenButton(labelOf(piece.id), () =>
-                settle(now => sendHome(now, piece.id)),
-              )}
-              style={[styles.loose, pieceSize, movedTo(piece.at), { zIndex }]}
+              key={id}
+              testID={`piece-${id}`}
+              {...spokenButton(label, () => settle(now => sendHome(now, id)))}
+              style={[styles.loose, movedTo(at), { zIndex }]}
             >
-              <View style={piece.grip && styles.lifted}>
-                {drawPiece(piece.id, pieceSize, piece.placed)}
+              <View style={[!placed && looseStyle, grip && styles.lifted]}>
+                <Drawing markup={markup} viewBox={viewBox} {...pieceSize} />
               </View>
             </View>
-          );
-        })}
+          ),
+        )}
       </TouchArea>
       {piecesLeft(board) === 0 && (
         <View style={[StyleSheet.absoluteFill, CENTRED, { top: frame.height }]}>

@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { DragBoard } from '../../components/DragBoard/DragBoard';
-import { Drawing } from '../../components/Picture/Picture';
 import { inRounds, type RoundProps } from '../../components/Rounds/inRounds';
 import { TOY } from '../../constants/palette';
-import type { Size } from '../../types/geometry';
-import { cycle } from '../../utils/lists';
+import { cycle, range } from '../../utils/lists';
 import { SCENE_SIDE, SCENES } from './scenes';
 
 const CUTS = [
@@ -15,27 +13,22 @@ const CUTS = [
 
 function PictureRound({ stage, round, again }: RoundProps) {
   const { columns, rows } = cycle(CUTS, Math.min(round, CUTS.length - 1));
-
-  function part(id: number, size: Size) {
-    const [width, height] = [SCENE_SIDE / columns, SCENE_SIDE / rows];
-    const viewBox = `${(id % columns) * width} ${Math.floor(id / columns) * height} ${width} ${height}`;
-    return (
-      <Drawing markup={cycle(SCENES, round)} viewBox={viewBox} {...size} />
-    );
-  }
+  const [width, height] = [SCENE_SIDE / columns, SCENE_SIDE / rows];
+  const markup = cycle(SCENES, round);
+  const cutouts = range(columns * rows).map(id => ({
+    label: `Piece ${id + 1}`,
+    viewBox: `${(id % columns) * width} ${Math.floor(id / columns) * height} ${width} ${height}`,
+    markup,
+    homeMarkup: markup,
+  }));
 
   return (
     <DragBoard
       area={stage}
+      cutouts={cutouts}
       columns={columns}
-      rows={rows}
-      labelOf={id => `Piece ${id + 1}`}
-      drawPiece={(id, size, placed) => (
-        <View style={!placed && styles.cut}>{part(id, size)}</View>
-      )}
-      drawHome={(id, size) => (
-        <View style={[styles.cut, styles.guide]}>{part(id, size)}</View>
-      )}
+      looseStyle={styles.cut}
+      homeStyle={[styles.cut, styles.guide]}
       whenWhole={again}
     />
   );

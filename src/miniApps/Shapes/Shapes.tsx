@@ -1,11 +1,7 @@
 import { useState } from 'react';
-import { DragBoard } from '../../components/DragBoard/DragBoard';
-import { Drawing } from '../../components/Picture/Picture';
+import { DragBoard, type Cutout } from '../../components/DragBoard/DragBoard';
 import { inRounds, type RoundProps } from '../../components/Rounds/inRounds';
 import { HUES, TOY } from '../../constants/palette';
-import { useSounds } from '../../hooks/useSounds';
-import type { Size } from '../../types/geometry';
-import { cycle } from '../../utils/lists';
 import { shuffled } from '../../utils/random';
 
 const SHAPES = [
@@ -29,28 +25,23 @@ const SHAPES = [
   { name: 'diamond', hue: 'purple', path: 'M50 11l31 39-31 39-31-39z' },
 ] as const;
 
-function SortingRound({ stage, again }: RoundProps) {
-  const sounds = useSounds();
-  const [shapes] = useState(() => shuffled(SHAPES, Math.random));
-
-  const draw = (filled: boolean) => (id: number, size: Size) => {
-    const { hue, path } = cycle(shapes, id);
-    const { full } = HUES[hue];
-    const markup = `<path d="${path}" fill="${filled ? full : TOY.paper}" stroke="${full}" stroke-width="5" stroke-linejoin="round"/>`;
-    return <Drawing markup={markup} viewBox="0 0 100 100" {...size} />;
+const CUTOUTS = SHAPES.map(({ name, hue, path }): Cutout => {
+  const { full } = HUES[hue];
+  const filledWith = (fill: string) =>
+    `<path d="${path}" fill="${fill}" stroke="${full}" stroke-width="5" stroke-linejoin="round"/>`;
+  return {
+    label: name,
+    viewBox: '0 0 100 100',
+    markup: filledWith(full),
+    homeMarkup: filledWith(TOY.paper),
+    word: `shape_${name}`,
   };
+});
 
+function SortingRound({ stage, again }: RoundProps) {
+  const [cutouts] = useState(() => shuffled(CUTOUTS, Math.random).slice(0, 4));
   return (
-    <DragBoard
-      area={stage}
-      columns={2}
-      rows={2}
-      labelOf={id => cycle(shapes, id).name}
-      drawPiece={draw(true)}
-      drawHome={draw(false)}
-      onPlaced={id => sounds.say(`shape_${cycle(shapes, id).name}`)}
-      whenWhole={again}
-    />
+    <DragBoard area={stage} cutouts={cutouts} columns={2} whenWhole={again} />
   );
 }
 

@@ -10,7 +10,7 @@ import type { AppServices } from '../../services/AppServices';
 import type { Entitlement } from '../../types/entitlement';
 import { makeStore } from '../store';
 import { startPlaytime } from './playtime';
-import { buyProduct, verifyEntitlement } from './purchases';
+import { buyProduct } from './purchases';
 import { restoreApp } from './restore';
 
 jest.useFakeTimers();

@@ -39,7 +39,10 @@ export function LockSteps({ steps }: { steps: LockStep[] }) {
               style={styles.stop}
               onPress={() => setCurrent(index)}
             >
-              <View style={[styles.dot, index <= current && styles.reached]}>
+              <View
+                aria-hidden
+                style={[styles.dot, index <= current && styles.reached]}
+              >
                 {index < current ? (
                   <Check size={18} strokeWidth={3} color={palette.onAccent} />
                 ) : (
