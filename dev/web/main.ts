@@ -17,5 +17,19 @@ await Promise.all([
   ...Object.values(FONT).map(loadFont),
 ]);
 
+// A flick of the slider would otherwise start a fling, and Chromium spends the next tap on stopping it.
+document.addEventListener(
+  'touchmove',
+  event => {
+    if (
+      event.cancelable &&
+      (event.target as Element).closest('[role=slider]')
+    ) {
+      event.preventDefault();
+    }
+  },
+  { passive: false },
+);
+
 // Skia reads CanvasKit as it is imported.
 await import('./mount');

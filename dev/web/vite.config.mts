@@ -13,7 +13,7 @@ export default defineConfig(({ mode }) => {
   const moduleTypes = { '.js': 'jsx' } as const;
   return {
     root: 'dev/web',
-    cacheDir: '../../node_modules/.vite',
+    cacheDir: `../../node_modules/.vite/${mode}`,
     define,
     resolve: {
       extensions,
@@ -31,8 +31,7 @@ export default defineConfig(({ mode }) => {
       outDir: '../../build/web',
       emptyOutDir: true,
       assetsInlineLimit: 0,
-      chunkSizeWarningLimit: 2000,
-      rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
+      rolldownOptions: { moduleTypes },
     },
   };
 });

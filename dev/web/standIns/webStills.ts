@@ -3,6 +3,17 @@ import { jpegTempFile } from './tempFiles';
 import { hasPicture, unload } from './videoElement';
 
 const FRAME_EDGE = 1280;
+const LATE_FRAME_MS = 300;
+
+function frameOnShow(video: HTMLVideoElement) {
+  const frame = new VideoFrame(video);
+  const { timestamp, duration } = frame;
+  frame.close();
+  return {
+    fromSec: timestamp / 1e6,
+    untilSec: (timestamp + (duration ?? Infinity)) / 1e6,
+  };
+}
 
 const next = (video: HTMLVideoElement, event: 'loadeddata' | 'seeked') =>
   new Promise((resolve, reject) => {
@@ -38,7 +49,18 @@ async function inspect<T>(
 export const webStills: VideoStills = {
   frameAt: (uri, seconds) =>
     inspect(uri, async video => {
+      const first = frameOnShow(video);
+      const stuck = () =>
+        seconds > first.untilSec &&
+        frameOnShow(video).fromSec === first.fromSec;
       await seek(video, seconds);
+      if (stuck()) {
+        await new Promise(resolve => setTimeout(resolve, LATE_FRAME_MS));
+      }
+      // A seek past the cut in a truncated file succeeds, and leaves the first frame on show.
+      if (stuck()) {
+        throw new Error('The video has no picture there');
+      }
       return jpegTempFile(video, FRAME_EDGE);
     }),
   probeDuration: uri =>
