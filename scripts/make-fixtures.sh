@@ -17,7 +17,7 @@ make -f lavfi -i "$(upright 64x36 5)" -t 180.4 "${h264[@]}" 180.4s.mp4
 make -f lavfi -i "$(upright 64x36 5)" -t 181 "${h264[@]}" 181s.mp4
 make -f lavfi -i "$(upright 160x90)" -t 1 -c:v libx265 -x265-params log-level=none -tag:v hvc1 hevc.mp4
 make -f lavfi -i "$(upright 160x90)" -t 1 "${h264[@]}" -f mov IMG_0001.MOV
-make -f lavfi -i "$(upright 160x90)" -t 2 -c:v libvpx -f webm -live 1 no-duration.webm
+make -f lavfi -i "$(upright 160x90)" -t 2.5 -c:v libvpx -f webm -live 1 no-duration.webm
 
 # Stored on their side or upside down, with the turn in their metadata, as a phone records.
 turned() {
