@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { DragBoard } from '../../components/DragBoard/DragBoard';
 import { inRounds, type RoundProps } from '../../components/Rounds/inRounds';
 import { TOY } from '../../constants/palette';
