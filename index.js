@@ -3,6 +3,6 @@ import { App } from './App';
 import { name } from './app.json';
 import { nativeServices } from './src/services/native/nativeServices';
 
-const Root = () => <App services={nativeServices} />;
+const Tuckaphone = () => <App services={nativeServices} />;
 
-AppRegistry.registerComponent(name, () => Root);
+AppRegistry.registerComponent(name, () => Tuckaphone);

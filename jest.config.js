@@ -3,6 +3,6 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   setupFiles: ['./test/unit/librarySetups.js'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify|@sayem314|lucide-react-native|react-redux|@reduxjs|immer|standard-navigation)/)',
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify|@sayem314|lucide-react-native|react-redux|@reduxjs|immer|nitro-core|standard-navigation)/)',
   ],
 };

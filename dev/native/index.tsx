@@ -12,6 +12,6 @@ const services: AppServices = {
   usageSink: createLocalSink(() => 'accept'),
 };
 
-const Root = () => <App services={services} />;
+const Tuckaphone = () => <App services={services} />;
 
-AppRegistry.registerComponent(name, () => Root);
+AppRegistry.registerComponent(name, () => Tuckaphone);

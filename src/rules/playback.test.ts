@@ -174,6 +174,13 @@ test('letting go at the very end holds there', () => {
   );
 });
 
+test('`ended` alone answers a seek to the very end, so dragging back does not wait', () => {
+  expect(from(paused, scrub(100), ENDED, scrub(80)).seek).toEqual({
+    targetSec: 80,
+    exact: false,
+  });
+});
+
 test('a length that the surface does not know leaves the stored one', () => {
   expect(
     from(loading, { type: 'loaded', durationSec: Infinity }).durationSec,

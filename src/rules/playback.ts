@@ -107,6 +107,12 @@ const failed = ({ durationSec, attempt }: Playback): Playback => ({
   attempt,
 });
 
+const landed = (state: Playback): Playback => ({
+  ...state,
+  seek: null,
+  landed: state.seek,
+});
+
 const same = (a: number, b: number) => Math.abs(a - b) < SAME_SEC;
 
 function apply(state: Playback, event: PlaybackEvent): Playback {
@@ -155,9 +161,13 @@ function apply(state: Playback, event: PlaybackEvent): Playback {
         : state;
     case 'seeked':
       return seek && same(seek.targetSec, event.targetSec)
-        ? { ...state, seek: null, landed: seek }
+        ? landed(state)
         : state;
     case 'ended':
+      // Android answers a seek to the very end with this alone.
+      if (seek && same(seek.targetSec, durationSec)) {
+        return landed(state);
+      }
       return seek || scrubbing || phase === 'loading'
         ? state
         : playedOut(state);
@@ -165,7 +175,7 @@ function apply(state: Playback, event: PlaybackEvent): Playback {
       return failed(state);
     case 'timedOut':
       if (seek) {
-        return { ...state, seek: null, landed: seek };
+        return landed(state);
       }
       if (phase === 'playing' && inLastSecond(state)) {
         return playedOut(state);

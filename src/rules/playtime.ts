@@ -83,6 +83,9 @@ function apply(playtime: Playtime, event: PlaytimeEvent): Playtime {
   }
 }
 
+export const tickIsOverdue = ({ anchor }: Playtime, now: number) =>
+  anchor !== null && now - anchor > 2 * TICK_MS;
+
 /** Ticks land on the battery's whole seconds, so the last one lands on zero. */
 export const msToNextTick = ({ remainingMs }: Session) =>
   Math.ceil(remainingMs % TICK_MS) || TICK_MS;

@@ -5,6 +5,7 @@ import {
   playtimeEvent,
   selectGateOpen,
 } from '../../redux/slices/playtimeSlice';
+import { tickIfOverdue } from '../../redux/thunks/playtime';
 import { crowdWatch } from './crowdWatch';
 import { ExitCheck } from './ExitCheck';
 import { ExitCorner } from './ExitCorner';
@@ -22,7 +23,13 @@ export function GrownUpExit({
   const [crowd] = useState(crowdWatch);
 
   return (
-    <View style={styles.fill} onTouchStart={crowd.onTouchStart}>
+    <View
+      style={styles.fill}
+      onTouchStart={event => {
+        crowd.onTouchStart(event);
+        dispatch(tickIfOverdue());
+      }}
+    >
       <View style={styles.fill} aria-hidden={gateOpen}>
         {children}
       </View>

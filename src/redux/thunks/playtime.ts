@@ -1,13 +1,15 @@
 import uuid from 'react-native-uuid';
 import { saveHandOver } from '../../db/savedSession';
 import { allowedMinutes } from '../../rules/duration';
+import { tickIsOverdue } from '../../rules/playtime';
 import type { LockStatus } from '../../services/LockState';
 import type { Session } from '../../types/session';
+import { monotonicNow } from '../../utils/clock';
+import { ignore } from '../../utils/promises';
 import { entitlementJudged, selectPro } from '../slices/entitlementSlice';
 import { playtimeEvent } from '../slices/playtimeSlice';
 import { selectSettings } from '../slices/settingsSlice';
 import type { Thunk } from '../state';
-import { ignore } from '../../utils/promises';
 
 export const readLock =
   (): Thunk<Promise<LockStatus>> =>
@@ -44,3 +46,10 @@ export const startPlaytime =
     dispatch(playtimeEvent({ type: 'begin', session }));
     usage.add({ name: 'playtime_started', props: { minutes, locked } });
   };
+
+/** Setting the clock back holds up timers on iOS. A child who plays on is charged all the same. */
+export const tickIfOverdue = (): Thunk => (dispatch, getState) => {
+  if (tickIsOverdue(getState().playtime, monotonicNow())) {
+    dispatch(playtimeEvent({ type: 'tick' }));
+  }
+};

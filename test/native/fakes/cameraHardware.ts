@@ -1,11 +1,6 @@
 import { version } from 'react-native-nitro-modules/package.json';
 import type { PermissionStatus } from 'react-native-vision-camera';
 
-// The same package's CommonJS build, as Jest does not transform its ES modules.
-jest.mock('nitro-core', () =>
-  jest.requireActual('../../../node_modules/nitro-core'),
-);
-
 const subscription = () => ({ remove() {} });
 
 /** The Nitro objects beneath react-native-vision-camera. */
