@@ -1,5 +1,6 @@
 import { SkiaPictureView } from '@shopify/react-native-skia';
 import {
+  useDeferredValue,
   useEffect,
   useImperativeHandle,
   useReducer,
@@ -27,6 +28,8 @@ interface Props {
 export function Paper({ ref, size, brush, onMark }: Props) {
   const [pad] = useState(() => sketchPad(size));
   const [, redraw] = useReducer((count: number) => count + 1, 0);
+  // A GPU surface is slow to make and the paper starts blank, so the screen does not wait for it.
+  const opened = useDeferredValue(true, false);
   const picture = pad.picture();
   useEffect(() => () => picture.dispose(), [picture]);
   useEffect(() => pad.dispose, [pad]);
@@ -61,7 +64,7 @@ export function Paper({ ref, size, brush, onMark }: Props) {
       onEnd={finger => pad.finish(finger.id)}
     >
       <View style={styles.untouched}>
-        <SkiaPictureView picture={picture} style={size} />
+        {opened && <SkiaPictureView picture={picture} style={size} />}
       </View>
     </TouchArea>
   );
