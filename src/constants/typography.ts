@@ -20,3 +20,6 @@ export const TYPE = {
     textTransform: 'uppercase',
   },
 } as const;
+
+/** The phone's text size doubles text at most, and grows none past this. */
+export const LARGEST_GROWN_TEXT = 34;

@@ -32,11 +32,11 @@ export function useStoreErrands(
 ) {
   const dispatch = useStoreDispatch();
   const { run, busy } = useOneAtATime();
-  const [outcome, setOutcome] = useState<StoreOutcome | null>(null);
+  const [outcome, setOutcome] = useState<StoreOutcome>();
 
   const send = (errand: StoreErrand) =>
     run(async () => {
-      setOutcome(null);
+      setOutcome(undefined);
       const result = await dispatch(
         errand === 'restore'
           ? restorePurchase(billing)

@@ -60,6 +60,5 @@ export function soundBank(
         voice.play(options);
       }
     },
-    hush,
   };
 }

@@ -8,7 +8,7 @@ function layoutFaults() {
     [...document.querySelectorAll<HTMLElement>(selector)].filter(element =>
       element.checkVisibility(),
     );
-  const clipped = shown('[dir=auto]').filter(text => {
+  const clipped = shown('[dir=auto], [role=button]').filter(text => {
     const [box, parent] = [text, text.parentElement!].map(element =>
       element.getBoundingClientRect(),
     );
@@ -57,7 +57,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
 
     test('parent screens hold at 200% text size', async ({ phone, page }) => {
       await tourAsParent(phone, async name => {
-        await page.evaluate(doubleTextSize);
+        await doubleTextSize(page);
         expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
       });
     });

@@ -1,7 +1,8 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Palette, TintName } from '../../constants/palette';
-import { TYPE } from '../../constants/typography';
+import { LARGEST_GROWN_TEXT, TYPE } from '../../constants/typography';
 import { usePalette } from '../../hooks/usePalette';
+import { clamp } from '../../utils/clamp';
 
 export type Tone =
   'ink' | 'muted' | 'accent' | 'onAccent' | 'onHero' | 'onHeroMuted' | TintName;
@@ -28,7 +29,11 @@ export function AppText({
   const color = colourOf(tone, usePalette());
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={clamp(
+        LARGEST_GROWN_TEXT / TYPE[variant].fontSize,
+        1,
+        2,
+      )}
       {...text}
       style={[
         styles.any,

@@ -66,5 +66,5 @@ export const sliderSheet = (palette: Palette) =>
       marginLeft: -MARK / 2,
       alignItems: 'center',
     },
-    lock: { left: '100%' },
+    lock: { left: '100%', paddingLeft: 14 },
   });

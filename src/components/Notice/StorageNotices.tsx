@@ -28,16 +28,14 @@ export function NoRoomNotice() {
 
 export function UnsavedSettingsNotice() {
   return (
-    useStoreSelector(state => state.settings.unsaved) && (
-      <Notice
-        testID="unsaved-notice"
-        tint="red"
-        title="Settings could not be saved"
-      >
-        They hold until Tuckaphone closes. Free some storage, then change a
-        setting to save them.
-      </Notice>
-    )
+    <Notice
+      testID="unsaved-notice"
+      tint="red"
+      title="Settings could not be saved"
+    >
+      They hold until Tuckaphone closes. Free some storage, then change a
+      setting to save them.
+    </Notice>
   );
 }
 

@@ -21,6 +21,6 @@ export function touchGuard() {
   };
 }
 
-export const NO_GUARD = touchGuard();
-export const TouchGuardContext = createContext(NO_GUARD);
+/** Outside the child shell nothing settles the guard, so it admits every touch. */
+export const TouchGuardContext = createContext(touchGuard());
 export const useTouchGuard = () => use(TouchGuardContext);

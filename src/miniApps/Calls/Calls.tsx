@@ -33,8 +33,8 @@ export function Calls({ stage, live }: MiniAppProps) {
           changesScreen
           onPress={() => setCalling(caller)}
         >
-          <View style={styles.receiver}>
-            <Phone size={20} color={TOY.paper} fill={TOY.paper} />
+          <View style={[styles.receiver, disc(cell * 0.24, HUES.green.full)]}>
+            <Phone size={cell * 0.12} color={TOY.paper} fill={TOY.paper} />
           </View>
         </PictureButton>
       )}
@@ -47,7 +47,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: '6%',
     bottom: '6%',
-    ...disc(40, HUES.green.full),
     ...CENTRED,
   },
 });

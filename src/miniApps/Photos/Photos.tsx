@@ -8,12 +8,12 @@ import { CalmPicture } from '../../components/Picture/CalmPicture';
 import { ToyButton } from '../../components/ToyButton/ToyButton';
 import { HUES } from '../../constants/palette';
 import { TOY_SIZE } from '../../constants/sizes';
+import { useLibraryRefresh } from '../../hooks/useLibraryRefresh';
 import { useStoreSelector } from '../../hooks/useStore';
 import { selectVideosThenPhotos } from '../../redux/slices/mediaSlice';
 import type { MiniAppProps } from '../../types/miniApp';
 import { CENTRED, disc } from '../../utils/shapes';
 import { Gallery } from './Gallery';
-import { useLibraryRefresh } from '../../hooks/useLibraryRefresh';
 
 export function Photos({ stage }: MiniAppProps) {
   const items = useStoreSelector(selectVideosThenPhotos);

@@ -16,9 +16,12 @@ export const settingsSlice = createSlice({
       state.unsaved = !payload.saved;
     },
   },
-  selectors: { selectSettings: state => state.values },
+  selectors: {
+    selectSettings: state => state.values,
+    selectUnsaved: state => state.unsaved,
+  },
 });
 
 export const { settingsRestored, settingsChanged, settingsSaveEnded } =
   settingsSlice.actions;
-export const { selectSettings } = settingsSlice.selectors;
+export const { selectSettings, selectUnsaved } = settingsSlice.selectors;

@@ -14,21 +14,25 @@ import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { useLockStatus } from '../../hooks/usePhoneStatus';
 import { useServices } from '../../hooks/useServices';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/useStore';
-import { selectSettings } from '../../redux/slices/settingsSlice';
+import { selectPro } from '../../redux/slices/entitlementSlice';
+import {
+  selectSettings,
+  selectUnsaved,
+} from '../../redux/slices/settingsSlice';
 import {
   askForCameraIfNeeded,
   readLock,
   startPlaytime,
 } from '../../redux/thunks/playtime';
+import { allowedMinutes } from '../../rules/duration';
 import type { ParentScreenProps } from '../../types/routes';
 import { LOCK_GUIDES } from '../LockGuide/lockGuides';
 import { HomeHero } from './components/HomeHero';
-import { selectPro } from '../../redux/slices/entitlementSlice';
-import { allowedMinutes } from '../../rules/duration';
 
 export function HomeScreen({ navigation }: ParentScreenProps<'Home'>) {
   const dispatch = useStoreDispatch();
   const { defaultDurationMin } = useStoreSelector(selectSettings);
+  const unsaved = useStoreSelector(selectUnsaved);
   const pro = useStoreSelector(selectPro);
   const lockName = LOCK_GUIDES[useServices().lock.kind].name;
   const locked = useLockStatus() === 'on';
@@ -82,7 +86,7 @@ export function HomeScreen({ navigation }: ParentScreenProps<'Home'>) {
         </>
       }
     >
-      <UnsavedSettingsNotice />
+      {unsaved && <UnsavedSettingsNotice />}
       <Notice
         testID="lock-tile"
         role="note"

@@ -19,7 +19,7 @@ export const LOCK_GUIDES: Record<
     steps: [
       {
         title: 'Find Guided Access',
-        text: 'On the first page of Settings, tap Accessibility, then Guided Access.',
+        text: 'Go back to the first page of Settings, and tap Accessibility, then Guided Access.',
         scene: { kind: 'menu', heading: 'Settings', row: 'Accessibility' },
       },
       {

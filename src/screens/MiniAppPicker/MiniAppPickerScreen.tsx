@@ -12,6 +12,7 @@ import { useStoreDispatch, useStoreSelector } from '../../hooks/useStore';
 import { CATALOG } from '../../miniApps/catalog';
 import {
   selectSettings,
+  selectUnsaved,
   settingsChanged,
 } from '../../redux/slices/settingsSlice';
 import { toggleMiniApp } from '../../rules/settings';
@@ -23,6 +24,7 @@ export function MiniAppPickerScreen({
 }: ParentScreenProps<'MiniAppPicker'>) {
   const dispatch = useStoreDispatch();
   const { enabledMiniApps } = useStoreSelector(selectSettings);
+  const unsaved = useStoreSelector(selectUnsaved);
   const [refused, setRefused] = useState(false);
 
   function toggle(id: MiniAppId) {
@@ -39,15 +41,16 @@ export function MiniAppPickerScreen({
       title="Mini-apps"
       onBack={navigation.goBack}
       footer={
-        refused && (
+        refused ? (
           <Notice testID="last-mini-app-note">
             At least one mini-app has to stay on, so that your child has
             something to play.
           </Notice>
+        ) : (
+          unsaved && <UnsavedSettingsNotice />
         )
       }
     >
-      <UnsavedSettingsNotice />
       <RowGroup>
         {MINI_APP_IDS.map(id => {
           const { name, about, hue, iconAsset } = CATALOG[id];

@@ -18,6 +18,7 @@ import { MINI_APP_IDS } from '../../constants/miniApps';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/useStore';
 import {
   selectSettings,
+  selectUnsaved,
   settingsChanged,
 } from '../../redux/slices/settingsSlice';
 import type { ParentScreenProps } from '../../types/routes';
@@ -46,6 +47,7 @@ const SHARED_LIST = [
 export function SettingsScreen({ navigation }: ParentScreenProps<'Settings'>) {
   const dispatch = useStoreDispatch();
   const settings = useStoreSelector(selectSettings);
+  const unsaved = useStoreSelector(selectUnsaved);
   const openPaywall = () => navigation.navigate('Paywall', { checked: true });
   useCloseWhenLeft(() => navigation.popToTop());
 
@@ -54,8 +56,8 @@ export function SettingsScreen({ navigation }: ParentScreenProps<'Settings'>) {
       testID="settings-screen"
       title="Settings"
       onBack={navigation.goBack}
+      footer={unsaved && <UnsavedSettingsNotice />}
     >
-      <UnsavedSettingsNotice />
       <NoRoomNotice />
       <RowGroup title="Playtime">
         <LinkRow

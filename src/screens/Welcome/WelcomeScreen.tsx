@@ -30,13 +30,7 @@ export function WelcomeScreen() {
       hero={
         <View style={styles.greeting}>
           <Mascot mood="awake" height={112} />
-          <AppText
-            role="heading"
-            variant="title"
-            tone="onHero"
-            centred
-            maxFontSizeMultiplier={1.5}
-          >
+          <AppText role="heading" variant="title" tone="onHero" centred>
             Meet Tuckaphone
           </AppText>
           <AppText tone="onHeroMuted" centred>

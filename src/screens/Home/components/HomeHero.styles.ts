@@ -5,6 +5,7 @@ import { CENTRED, disc } from '../../../utils/shapes';
 export const heroSheet = (palette: Palette) =>
   StyleSheet.create({
     spread: {
+      flexWrap: 'wrap',
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'space-between',
@@ -12,6 +13,7 @@ export const heroSheet = (palette: Palette) =>
     },
     gear: { ...disc(56, palette.heroVeil), ...CENTRED },
     mascotRow: {
+      flexWrap: 'wrap',
       flexDirection: 'row',
       ...CENTRED,
       gap: 20,
@@ -19,7 +21,6 @@ export const heroSheet = (palette: Palette) =>
       paddingHorizontal: 8,
     },
     figures: {
-      flexWrap: 'wrap',
       paddingHorizontal: 16,
       paddingVertical: 12,
       borderRadius: 16,

@@ -22,12 +22,7 @@ export function HomeHero({ onSettings }: { onSettings(): void }) {
   return (
     <>
       <View style={styles.spread}>
-        <AppText
-          role="heading"
-          variant="title"
-          tone="onHero"
-          allowFontScaling={false}
-        >
+        <AppText role="heading" variant="title" tone="onHero">
           Tuckaphone
         </AppText>
         <Tappable
@@ -41,11 +36,7 @@ export function HomeHero({ onSettings }: { onSettings(): void }) {
       </View>
       <View style={styles.mascotRow}>
         <Mascot mood="dozing" height={mascotHeight} />
-        <AppText
-          variant="heading"
-          tone="onHeroMuted"
-          maxFontSizeMultiplier={1.3}
-        >
+        <AppText variant="heading" tone="onHeroMuted">
           {'A little play,\nthen off to sleep.'}
         </AppText>
       </View>

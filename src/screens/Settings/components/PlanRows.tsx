@@ -1,3 +1,4 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { RowGroup } from '../../../components/Rows/RowGroup';
@@ -31,7 +32,7 @@ export function PlanRows({ onPaywall }: { onPaywall(): void }) {
       {cached.kind === 'subscription' && (
         <LinkRow
           testID="manage-subscription"
-          icon={Sparkles}
+          icon={CreditCard}
           label="Manage subscription"
           detail="Change or cancel it in the store"
           onPress={() => dispatch(visitSystemPage('subscriptions'))}
@@ -49,7 +50,7 @@ function RestoreRow({ billing }: { billing: BillingService }) {
       testID="settings-restore"
       icon={RotateCcw}
       label="Restore purchase"
-      detail={busy ? WAITING_FOR_STORE : STORE_WORDS[outcome ?? 'cancelled']}
+      detail={busy ? WAITING_FOR_STORE : outcome && STORE_WORDS[outcome]}
       onPress={() => send('restore')}
     />
   );
