@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import { storage } from '../../test/unit/storage';
 import { storedRecord } from './record';
 import { openRecords } from './records';

@@ -1,6 +1,7 @@
+import type { Type } from '@badrap/valita';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import * as v from 'valibot';
 import { serialQueue } from '../utils/promises';
+import { conform } from '../utils/schema';
 
 export type Reading<T> =
   { found: 'whole'; value: T } | { found: 'nothing' | 'damage' };
@@ -20,7 +21,7 @@ export interface StoredRecord<T> {
 export function storedRecord<T>(
   name: string,
   version: number,
-  schema: v.GenericSchema<unknown, T>,
+  schema: Type<T>,
 ): StoredRecord<T> {
   const storage = createAsyncStorage('tuckaphone');
   const key = `${name}.v${version}`;
@@ -42,7 +43,7 @@ export function storedRecord<T>(
           const text = await storage.getItem(key);
           return text === null
             ? { found: 'nothing' }
-            : { found: 'whole', value: v.parse(schema, JSON.parse(text)) };
+            : { found: 'whole', value: conform(schema, JSON.parse(text)) };
         } catch {
           damaged = true;
           return { found: 'damage' };

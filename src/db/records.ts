@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import { MINI_APP_IDS } from '../constants/miniApps';
 import { PRO_MINUTES } from '../rules/duration';
 import type { Gate } from '../rules/gate';
@@ -6,62 +6,60 @@ import type { Entitlement } from '../types/entitlement';
 import type { Session } from '../types/session';
 import type { Settings } from '../types/settings';
 import { usageFactSchema } from '../types/usage';
+import { between, conform, oneOf } from '../utils/schema';
 import { storedRecord } from './record';
 
-const between = (least: number, most: number) =>
-  v.pipe(v.number(), v.minValue(least), v.maxValue(most));
-
 const settings = v.object({
-  defaultDurationMin: v.pipe(v.number(), v.minValue(1)),
+  defaultDurationMin: between(1, Infinity),
   soundsOn: v.boolean(),
   usageSharingOn: v.boolean(),
-  enabledMiniApps: v.pipe(
-    v.array(v.string()),
-    v.transform(ids => MINI_APP_IDS.filter(id => ids.includes(id))),
-    v.nonEmpty(),
-  ),
+  enabledMiniApps: v
+    .array(v.string())
+    .map(ids => MINI_APP_IDS.filter(id => ids.includes(id)))
+    .assert(ids => ids.length > 0),
   onboardingDone: v.boolean(),
 });
 
-const session = v.pipe(
-  v.object({
+const session = v
+  .object({
     id: v.string(),
     startedAt: v.number(),
     durationSec: between(1, PRO_MINUTES * 60),
     remainingMs: between(0, Infinity),
-    state: v.picklist(['running', 'paused', 'asleep']),
+    state: oneOf(['running', 'paused', 'asleep']),
     lockActiveAtStart: v.boolean(),
-  }),
-  v.check(({ remainingMs, durationSec }) => remainingMs <= durationSec * 1000),
-);
+  })
+  .assert(({ remainingMs, durationSec }) => remainingMs <= durationSec * 1000);
 
 const gate = v.object({
   failCount: between(0, Infinity),
-  lockedUntil: v.nullable(v.number()),
+  lockedUntil: v.number().nullable(),
 });
 
 export const entitlementSchema = v.object({
   isPro: v.boolean(),
-  kind: v.picklist(['none', 'subscription', 'lifetime']),
-  expiresAt: v.nullable(v.number()),
+  kind: oneOf(['none', 'subscription', 'lifetime']),
+  expiresAt: v.number().nullable(),
   lastVerifiedAt: v.number(),
+});
+
+const queueStamp = v.object({
+  id: v.string(),
+  createdAt: v.string(),
+  sent: v.literal(false),
 });
 
 const usage = v.object({
   installId: v.string(),
   events: v.array(
-    v.intersect([
-      usageFactSchema,
-      v.object({
-        id: v.string(),
-        createdAt: v.string(),
-        sent: v.literal(false),
-      }),
-    ]),
+    v.unknown().map(event => ({
+      ...conform(usageFactSchema, event),
+      ...conform(queueStamp, event),
+    })),
   ),
 });
 
-export type StoredUsage = v.InferOutput<typeof usage>;
+export type StoredUsage = v.Infer<typeof usage>;
 
 /** Changing a shape means a new version and a migration: see docs/data.md. */
 export const openRecords = () => ({

@@ -3,7 +3,7 @@ import { cycle } from '../utils/lists';
 import type { Random } from '../utils/random';
 
 export const TRIES = 3;
-export const LOCKOUT_MS = 30_000;
+const LOCKOUT_MS = 30_000;
 export const ANSWER_DIGITS = 2;
 
 export interface Problem {

@@ -3,11 +3,10 @@ import { createLocalSink, type SinkMood } from '../../dev/local/localSink';
 import { deferred, settled } from '../../test/unit/promises';
 import { storage } from '../../test/unit/storage';
 import { openRecords } from '../db/records';
-import { usageFactSchema } from '../types/usage';
+import { USAGE_FACTS } from '../types/usage';
 import { range } from '../utils/lists';
 import { MOST_QUEUED, usageQueue } from './usageQueue';
 import type { UsageSink } from './UsageSink';
-import { is } from 'valibot';
 
 jest.useFakeTimers();
 
@@ -92,12 +91,12 @@ test('an event added during a flush is sent after it, once', async () => {
 });
 
 test('no field of any event takes free text, and unlisted fields are dropped', async () => {
-  const fields = usageFactSchema.options.flatMap(fact =>
-    Object.values(fact.entries.props.entries),
+  const fields = USAGE_FACTS.flatMap(fact =>
+    Object.values(fact.shape.props.shape),
   );
   fc.assert(
     fc.property(fc.string(), text => {
-      expect(fields.filter(field => is(field, `/${text}.jpg`))).toEqual([]);
+      expect(fields.filter(field => field.try(`/${text}.jpg`).ok)).toEqual([]);
     }),
   );
   (await launch()).add({

@@ -1,9 +1,9 @@
 import uuid from 'react-native-uuid';
-import { parse } from 'valibot';
 import { valueOr, type StoredRecord } from '../db/record';
 import type { StoredUsage } from '../db/records';
 import { usageFactSchema, type UsageFact } from '../types/usage';
 import { ignore, within } from '../utils/promises';
+import { conform } from '../utils/schema';
 import type { UsageBatch, UsageSink } from './UsageSink';
 
 export const MOST_QUEUED = 200;
@@ -12,7 +12,7 @@ const SINK_PATIENCE_MS = 15_000;
 const batchOf = ({ installId, events }: StoredUsage): UsageBatch => ({
   installId,
   events: events.map(event => ({
-    ...parse(usageFactSchema, event),
+    ...conform(usageFactSchema, event),
     createdAt: event.createdAt,
   })),
 });
@@ -77,7 +77,7 @@ export function usageQueue(
         return;
       }
       const event = {
-        ...parse(usageFactSchema, fact),
+        ...conform(usageFactSchema, fact),
         id: uuid.v4(),
         createdAt: new Date().toISOString(),
         sent: false as const,

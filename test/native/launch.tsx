@@ -12,11 +12,11 @@ export async function launch(os: OS, loadEntry: () => void) {
 
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   loadEntry();
-  const Root = register.mock.calls.find(([key]) => key === name)?.[1]();
-  if (!Root) {
+  const Registered = register.mock.calls.find(([key]) => key === name)?.[1]();
+  if (!Registered) {
     throw new Error(`The entry did not register ${name}`);
   }
-  const view = await renderAsync(<Root />);
+  const view = await renderAsync(<Registered />);
 
   // The test renderer lays nothing out, and child screens wait for their size.
   const measured = new WeakSet<object>();

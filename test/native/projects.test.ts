@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { codegenConfig, dependencies, version } from '../../package.json';
+import { version } from '../../app.json';
+import { codegenConfig, dependencies } from '../../package.json';
 import { SOUND_NAMES } from '../../src/constants/sounds';
 import { FONT } from '../../src/constants/typography';
 import { startPhone } from './fakes/phone';
@@ -140,7 +141,7 @@ describe('linking', () => {
   });
 });
 
-it('both projects carry the version in package.json', () => {
+it('both projects carry the version that Settings shows', () => {
   expect([
     ...every(/versionName "(.*)"/g, gradle),
     ...every(/MARKETING_VERSION = (.*);/g, xcodeProject),

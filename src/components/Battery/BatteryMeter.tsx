@@ -8,6 +8,7 @@ import { selectCharge } from '../../redux/slices/playtimeSlice';
 import { batteryLevel } from '../../rules/playtime';
 
 const SIZE = { width: 104, height: 48 };
+const BODY = { x: 2, y: 2, width: 93, height: 44, r: 13 };
 const FULL_WIDTH = 81;
 
 /** The only component that follows the charge, so a tick renders nothing else. */
@@ -30,24 +31,8 @@ export const BatteryMeter = memo(function Meter() {
       style={{ transform: [{ scale: through(pulse, [1, 1.06]) }] }}
     >
       <Canvas style={SIZE}>
-        <RoundedRect
-          x={2}
-          y={2}
-          width={93}
-          height={44}
-          r={13}
-          color={TOY.paper}
-        />
-        <RoundedRect
-          x={2}
-          y={2}
-          width={93}
-          height={44}
-          r={13}
-          color={casing}
-          style="stroke"
-          strokeWidth={4}
-        />
+        <RoundedRect {...BODY} color={TOY.paper} />
+        <RoundedRect {...BODY} color={casing} style="stroke" strokeWidth={4} />
         <RoundedRect
           x={99}
           y={16}

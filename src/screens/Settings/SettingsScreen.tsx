@@ -3,7 +3,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { StyleSheet, View } from 'react-native';
-import { version } from '../../../package.json';
+import { version } from '../../../app.json';
 import { AppText } from '../../components/AppText/AppText';
 import { DurationSlider } from '../../components/DurationSlider/DurationSlider';
 import {

@@ -17,7 +17,7 @@ export function HomeHero({ onSettings }: { onSettings(): void }) {
   const pro = useStoreSelector(selectPro);
   const { enabledMiniApps } = useStoreSelector(selectSettings);
   // The mascot gives way on a short phone, so that the slider stays in view.
-  const mascotHeight = clamp((useWindowDimensions().height - 380) / 3, 72, 240);
+  const mascotHeight = clamp((useWindowDimensions().height - 380) / 3, 72, 160);
 
   return (
     <>
