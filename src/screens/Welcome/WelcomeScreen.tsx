@@ -5,6 +5,7 @@ import { HeroPage } from '../../components/ParentPage/HeroPage';
 import { Mascot } from '../../components/Picture/Picture';
 import { RowGroup } from '../../components/Rows/RowGroup';
 import { SharingRow } from '../../components/Rows/SharingRow';
+import { usePictureHeight } from '../../hooks/usePictureHeight';
 import { useStoreDispatch } from '../../hooks/useStore';
 import { settingsChanged } from '../../redux/slices/settingsSlice';
 import { BatterySketch, CornerSketch } from './components/Sketches';
@@ -29,13 +30,12 @@ export function WelcomeScreen() {
       testID="welcome-screen"
       hero={
         <View style={styles.greeting}>
-          <Mascot mood="awake" height={112} />
+          <Mascot mood="awake" height={usePictureHeight(40, 160)} />
           <AppText role="heading" variant="title" tone="onHero" centred>
             Meet Tuckaphone
           </AppText>
           <AppText tone="onHeroMuted" centred>
-            A calm pretend phone for little hands. No ads, points, autoplay or
-            photo uploads.
+            A calm pretend phone, with no ads, points or autoplay.
           </AppText>
         </View>
       }
@@ -52,7 +52,7 @@ export function WelcomeScreen() {
       ))}
     >
       <RowGroup>
-        <SharingRow detail="Simple counts, such as which mini-apps are opened. Never photos or names. It is on unless you turn it off." />
+        <SharingRow detail="Simple counts, never photos. On unless you turn it off." />
       </RowGroup>
       {/* Below the switch, not pinned, so that nobody starts without having seen it. */}
       <PillButton
@@ -66,7 +66,7 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  greeting: { alignItems: 'center', gap: 8, paddingVertical: 12 },
+  greeting: { alignItems: 'center', gap: 6 },
   point: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   words: { flex: 1, gap: 2 },
   done: { marginTop: 'auto' },

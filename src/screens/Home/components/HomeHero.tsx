@@ -1,13 +1,13 @@
 import Settings from 'lucide-react-native/icons/settings';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText/AppText';
 import { Tappable } from '../../../components/Buttons/Tappable';
 import { Mascot } from '../../../components/Picture/Picture';
 import { usePalette, useSheet } from '../../../hooks/usePalette';
+import { usePictureHeight } from '../../../hooks/usePictureHeight';
 import { useStoreSelector } from '../../../hooks/useStore';
 import { selectPro } from '../../../redux/slices/entitlementSlice';
 import { selectSettings } from '../../../redux/slices/settingsSlice';
-import { clamp } from '../../../utils/clamp';
 import { countOf } from '../../../utils/format';
 import { heroSheet } from './HomeHero.styles';
 
@@ -16,8 +16,7 @@ export function HomeHero({ onSettings }: { onSettings(): void }) {
   const palette = usePalette();
   const pro = useStoreSelector(selectPro);
   const { enabledMiniApps } = useStoreSelector(selectSettings);
-  // The mascot gives way on a short phone, so that the slider stays in view.
-  const mascotHeight = clamp((useWindowDimensions().height - 380) / 3, 72, 160);
+  const mascotHeight = usePictureHeight(72, 160);
 
   return (
     <>

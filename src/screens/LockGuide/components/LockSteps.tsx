@@ -1,13 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import { Fragment, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText/AppText';
 import { PillButton } from '../../../components/Buttons/PillButton';
 import { Tappable } from '../../../components/Buttons/Tappable';
 import { usePalette, useSheet } from '../../../hooks/usePalette';
+import { usePictureHeight } from '../../../hooks/usePictureHeight';
 import { useStoreDispatch } from '../../../hooks/useStore';
 import { visitSystemPage } from '../../../redux/thunks/trips';
-import { clamp } from '../../../utils/clamp';
 import { cycle } from '../../../utils/lists';
 import type { LockStep } from '../lockGuides';
 import { LockSketch } from './LockSketch';
@@ -19,11 +19,7 @@ export function LockSteps({ steps }: { steps: LockStep[] }) {
   const dispatch = useStoreDispatch();
   const [current, setCurrent] = useState(0);
   const { title, text, scene } = cycle(steps, current);
-  const sketchHeight = clamp(
-    (useWindowDimensions().height - 400) * 0.55,
-    110,
-    320,
-  );
+  const sketchHeight = usePictureHeight(110, 250);
 
   return (
     <View style={styles.steps}>
