@@ -34,7 +34,7 @@ test('a hammered shutter takes one photo at a time', async ({
 }) => {
   await phone.play('camera');
   await phone.sees('viewfinder');
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await phone.stopClock();
   for (let taps = 0; taps < 12; taps++) {
     await phone.tap('shutter');
   }

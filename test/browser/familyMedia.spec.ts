@@ -63,6 +63,25 @@ test('files as phones make them all come in', async ({ phone }) => {
   ]);
 });
 
+test('a frame that comes later than its event does not get a good video refused', async ({
+  phone,
+  page,
+}) => {
+  await page.evaluate(() => {
+    let looks = 0;
+    window.VideoFrame = new Proxy(VideoFrame, {
+      construct(frame, source) {
+        if (looks++ % 3 < 2) {
+          throw new DOMException('Invalid source state', 'InvalidStateError');
+        }
+        return Reflect.construct(frame, source);
+      },
+    });
+  });
+  await phone.import([fixture('clip.mp4')]);
+  await expect(phone.the('import-result')).toHaveText('Added 1 item.');
+});
+
 test('each bad file is refused by name and cause, spoils nothing, and leaves nothing', async ({
   phone,
   page,

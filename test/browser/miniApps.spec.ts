@@ -104,6 +104,7 @@ test('Doodle: a dot, two fingers at once, the eraser, keep and clear', async ({
 
 test('Matching: four pairs, then five', async ({ phone }) => {
   await phone.play('matching');
+  await phone.stopClock();
   const cards = phone.the('card');
   const seen = new Map<string | null, number>();
   for (const index of range(8)) {

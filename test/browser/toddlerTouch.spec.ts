@@ -50,7 +50,7 @@ test('two icons at once open one mini-app, and a hasty next tap lands nowhere', 
   await phone.handOver();
   await hand.down(phone.the('mini-app-music'), 0);
   await hand.down(phone.the('mini-app-animals'), 1);
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await phone.stopClock();
   await hand.liftAll();
   await phone.tap('pad-0');
   await page.clock.runFor(400);

@@ -52,6 +52,13 @@ export class Phone {
       ? this.page.waitForTimeout(ms)
       : this.page.clock.fastForward(ms);
 
+  /** From here on, time passes only by `wait`. */
+  async stopClock() {
+    await this.page.clock.pauseAt(
+      await this.page.evaluate(() => Date.now() + 5000),
+    );
+  }
+
   /** Waits for a child screen, and then until it takes touches. */
   async arrive(testID: string) {
     await this.sees(testID);

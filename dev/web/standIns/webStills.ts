@@ -3,16 +3,41 @@ import { jpegTempFile } from './tempFiles';
 import { hasPicture, unload } from './videoElement';
 
 const FRAME_EDGE = 1280;
-const LATE_FRAME_MS = 300;
+const LOOKS = 50;
+const LOOK_EVERY_MS = 20;
 
-function frameOnShow(video: HTMLVideoElement) {
-  const frame = new VideoFrame(video);
-  const { timestamp, duration } = frame;
-  frame.close();
-  return {
-    fromSec: timestamp / 1e6,
-    untilSec: (timestamp + (duration ?? Infinity)) / 1e6,
-  };
+interface Span {
+  fromSec: number;
+  untilSec: number;
+}
+
+function frameOnShow(video: HTMLVideoElement): Span | null {
+  try {
+    const frame = new VideoFrame(video);
+    const { timestamp, duration } = frame;
+    frame.close();
+    return {
+      fromSec: timestamp / 1e6,
+      untilSec: (timestamp + (duration ?? Infinity)) / 1e6,
+    };
+  } catch {
+    return null;
+  }
+}
+
+/** `loadeddata` and `seeked` can both fire a moment before their frame is there. */
+async function awaitFrame(
+  video: HTMLVideoElement,
+  wanted: (frame: Span) => boolean,
+) {
+  for (let look = 0; look < LOOKS; look++) {
+    const frame = frameOnShow(video);
+    if (frame && wanted(frame)) {
+      return frame;
+    }
+    await new Promise(resolve => setTimeout(resolve, LOOK_EVERY_MS));
+  }
+  throw new Error('The video has no picture there');
 }
 
 const next = (video: HTMLVideoElement, event: 'loadeddata' | 'seeked') =>
@@ -49,18 +74,13 @@ async function inspect<T>(
 export const webStills: VideoStills = {
   frameAt: (uri, seconds) =>
     inspect(uri, async video => {
-      const first = frameOnShow(video);
-      const stuck = () =>
-        seconds > first.untilSec &&
-        frameOnShow(video).fromSec === first.fromSec;
+      const first = await awaitFrame(video, () => true);
       await seek(video, seconds);
-      if (stuck()) {
-        await new Promise(resolve => setTimeout(resolve, LATE_FRAME_MS));
-      }
       // A seek past the cut in a truncated file succeeds, and leaves the first frame on show.
-      if (stuck()) {
-        throw new Error('The video has no picture there');
-      }
+      await awaitFrame(
+        video,
+        frame => frame.fromSec !== first.fromSec || seconds <= frame.untilSec,
+      );
       return jpegTempFile(video, FRAME_EDGE);
     }),
   probeDuration: uri =>
