@@ -181,6 +181,21 @@ test('Numbers: one to ten things, each counted once, in any order', async ({
   }
 });
 
+test('home works the moment that a round is finished, and the next round does not', async ({
+  phone,
+}) => {
+  await phone.play('numbers');
+  await phone.stopClock();
+  await phone.tap('countable');
+  await phone.sees('again');
+  await phone.goHome();
+  await phone.open('numbers');
+  await phone.tap('countable');
+  await phone.tap('again');
+  await phone.wait(1000);
+  await expect(phone.the('tally')).toHaveText('1');
+});
+
 test('Colours: another colour only asks again, and the named one finishes the round', async ({
   phone,
   page,

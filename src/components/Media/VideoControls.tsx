@@ -18,6 +18,7 @@ export function VideoControls({ player }: { player: VideoPlayer }) {
         icon={playing ? Pause : Play}
         hue="green"
         solid
+        instant
         onPress={() => player.send({ type: 'toggle' })}
       />
       <Scrubber player={player} />

@@ -1,14 +1,10 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import {
-  useLayoutEffect,
-  useState,
-  type ComponentType,
-  type ReactNode,
-} from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { HUES } from '../../constants/palette';
+import { useTimeout } from '../../hooks/useTimeout';
 import type { MiniAppProps } from '../../types/miniApp';
-import { useTouchGuard } from '../Touch/touchGuard';
+import { SETTLE_MS } from '../Touch/touchGuard';
 import { ToyIconButton } from '../ToyButton/ToyIconButton';
 
 export interface RoundProps extends MiniAppProps {
@@ -34,9 +30,9 @@ export const inRounds = (Round: ComponentType<RoundProps>) =>
   };
 
 function AgainButton({ onPress }: { onPress(): void }) {
-  const guard = useTouchGuard();
   // The taps that finished the round must not also skip past it.
-  useLayoutEffect(() => guard.settle(), [guard]);
+  const [ready, setReady] = useState(false);
+  useTimeout(() => setReady(true), SETTLE_MS);
   return (
     <ToyIconButton
       testID="again"
@@ -45,7 +41,7 @@ function AgainButton({ onPress }: { onPress(): void }) {
       hue="green"
       changesScreen
       style={styles.again}
-      onPress={onPress}
+      onPress={() => ready && onPress()}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { monotonicNow } from '../../utils/clock';
 
-const SETTLE_MS = 400;
+export const SETTLE_MS = 400;
 
 /** Keeps the taps that changed a screen from landing on the next one. */
 export function touchGuard() {
