@@ -59,3 +59,23 @@ test('a long grid turns by the page, and a swipe across a tile does not open it'
   await phone.tap('tiles-previous');
   await expect(phone.the('gallery-tile')).toHaveCount(15);
 });
+
+test('turning back in the middle of a glide brings the picture all the way back', async ({
+  phone,
+  page,
+}) => {
+  await phone.installWith([fixture('green.png'), fixture('photo.jpg')]);
+  await phone.handOver();
+  await phone.open('photos');
+  await phone.tap('gallery-tile');
+  await phone.arrive('media-view');
+  const view = phone.the('media-view').first();
+  const atRest = await view.boundingBox();
+  await phone.stopClock();
+  await phone.tap('gallery-next');
+  await expect(phone.the('media-view')).toHaveCount(2);
+  await page.clock.runFor(100);
+  await phone.tap('gallery-previous');
+  await page.clock.resume();
+  await expect.poll(() => view.boundingBox()).toEqual(atRest);
+});

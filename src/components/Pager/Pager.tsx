@@ -37,6 +37,7 @@ export function Pager({ count, index, onTurn, size, children }: Props) {
 
   useEffect(() => {
     if (!dragging && restingOn !== index) {
+      setRestingOn(null);
       const motion = glide(position, index, still ? 0 : 220);
       motion.start(({ finished }) => finished && setRestingOn(index));
       return motion.stop;
