@@ -57,7 +57,11 @@ export function usageQueue(
 
   /** Turning off also forgets the install id. */
   function setSharing(on: boolean) {
-    keep(on ? (queue ?? { installId: uuid.v4(), events: [] }) : null);
+    if (!on) {
+      keep(null);
+    } else if (!queue) {
+      keep({ installId: uuid.v4(), events: [] });
+    }
   }
 
   return {
